@@ -6,7 +6,7 @@ from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
-from typing import NamedTuple
+from itertools import pairwise
 
 from app.answers import keyword_rules as rules
 from app.answers.enums import Hazard, Topic
@@ -21,28 +21,39 @@ SPELLING_SUBSTITUTIONS = [
         (r"h", ""),
         (r"v", "b"),
         (r"nb", "mb"),
-        (r"ll+", "y"),
+        (r"ll+|y", "i"),
         (r"z|c(?=[ei])", "s"),
         (r"qu?|c", "k"),
         (r"g(?=[ei])", "j"),
         (r"rrr+", "rr"),  # "rr" stays, because it distinguishes "perro" from "pero".
+        (r"rr(?![a-z*])", "r"),
         (r"([^r])\1+", r"\1"),
+        (r"ao\b", "ado"),
+        (r"\bno se ke?\b", "nose"),  # "no sé qué" negates nothing.
+        (r"\d+", " 0 "),
         (r"[!?;\n]", "."),
         (r"[:()]", ","),
     ]
 ]
-TOKEN_PATTERN = re.compile(r"[a-z]+|[.,]")
-TERM_PATTERN = re.compile(r"[a-z*|]+|[.,]")
-MAX_STEM_LENGTH = 12
+TOKEN_PATTERN = re.compile(r"[a-z0]+|[.,]")
+TERM_PATTERN = re.compile(r"[a-z0*|]+")
+# The number of tokens before a RESOLVED clause that it also cancels.
+RESOLVED_SCOPE = 15
+MODIFIERS = (
+    rules.IDIOM,
+    rules.NEGATION,
+    rules.NEGATION_BRIDGE,
+    rules.CONJUNCTION,
+    rules.PAST,
+    rules.PRESENT,
+    rules.HYPOTHETICAL,
+    rules.RESOLVED,
+)
 
-# The ascending token indices at which each vocabulary group occurs.
-Occurrences = dict[Vocabulary, list[int]]
-
-
-class Match(NamedTuple):
-    vocabulary: Vocabulary
-    start: int
-    end: int
+# The start and end token indices of each match of each vocabulary.
+Spans = defaultdict[Vocabulary, list[tuple[int, int]]]
+# The ascending start indices of the matches that the rules may use.
+Occurrences = defaultdict[Vocabulary, list[int]]
 
 
 @dataclass
@@ -73,9 +84,12 @@ def build_trie(vocabularies: Iterable[Vocabulary]) -> TrieNode:
     for vocabulary in vocabularies:
         for phrase in vocabulary.split(","):
             nodes = [root]
-            for term in split_words(" ".join(phrase.split()), TERM_PATTERN):
-                edges = term.split("|")
-                nodes = [n.children.setdefault(e, TrieNode()) for n in nodes for e in edges]
+            for term in split_words(phrase, TERM_PATTERN):
+                nodes = [
+                    node.children.setdefault(edge, TrieNode())
+                    for node in nodes
+                    for edge in term.split("|")
+                ]
             for node in nodes:
                 node.vocabularies.add(vocabulary)
     return root
@@ -86,7 +100,7 @@ def collect_edges(node: TrieNode) -> set[str]:
 
 
 def collect_vocabularies() -> set[Vocabulary]:
-    vocabularies = set(rules.MODIFIERS)
+    vocabularies = set(MODIFIERS)
     for hazard_rules in rules.RULES.values():
         for rule in hazard_rules:
             vocabularies.update([rule.trigger, rule.context, rule.subject, *rule.unless])
@@ -95,73 +109,81 @@ def collect_vocabularies() -> set[Vocabulary]:
 
 TRIE = build_trie(collect_vocabularies())
 EDGES = collect_edges(TRIE)
+MAX_EDGE_LENGTH = max(map(len, EDGES))
 
 
 def find_edges(token: str) -> list[str]:
     """Return the trie edges that token matches: the word itself and its stems."""
-    stems = [token[:length] + "*" for length in range(3, min(len(token), MAX_STEM_LENGTH) + 1)]
+    stems = [token[:length] + "*" for length in range(2, min(len(token), MAX_EDGE_LENGTH) + 1)]
     return [edge for edge in (token, *stems) if edge in EDGES]
 
 
-def find_matches(tokens: list[str]) -> list[Match]:
-    """Return every phrase in tokens, in one pass that advances all partial matches."""
+def find_spans(tokens: list[str]) -> Spans:
+    """Match every phrase against tokens, in one pass that advances all partial matches."""
     edges_by_token = {token: find_edges(token) for token in set(tokens)}
-    matches = []
+    spans: Spans = defaultdict(list)
     partial_matches: list[tuple[int, TrieNode]] = []
     for index, token in enumerate(tokens):
-        candidates = [*partial_matches, (index, TRIE)]
-        partial_matches = []
+        partial_matches.append((index, TRIE))
+        candidates, partial_matches = partial_matches, []
         for edge in edges_by_token[token]:
             for start, node in candidates:
                 if child := node.children.get(edge):
                     partial_matches.append((start, child))
                     for vocabulary in child.vocabularies:
-                        matches.append(Match(vocabulary, start, index + 1))
-    return matches
+                        spans[vocabulary].append((start, index + 1))
+    return spans
 
 
-def find_ignored_indices(tokens: list[str], matches: list[Match]) -> set[int]:
-    """Return the indices of tokens that are idiomatic, negated, past or hypothetical."""
-    covered: dict[Vocabulary, set[int]] = {modifier: set() for modifier in rules.MODIFIERS}
-    for vocabulary, start, end in matches:
-        if vocabulary in covered:
-            covered[vocabulary].update(range(start, end))
-    ignored = covered[rules.IDIOM]
-    past = covered[rules.PAST] - ignored
+def collect_indices(spans: Spans, vocabulary: Vocabulary) -> set[int]:
+    return {index for start, end in spans[vocabulary] for index in range(start, end)}
 
-    for index in covered[rules.NEGATION] - ignored:
-        last_index = index + 1
-        while last_index in covered[rules.NEGATION_BRIDGE]:
-            last_index += 1
-        if last_index not in covered[rules.NEGATION]:
-            ignored.update(range(index + 1, last_index + 1))
-        else:
-            ignored.update(range(index + 1, last_index))
 
-    punctuation = {index for index, token in enumerate(tokens) if token in ".,"}
-    clause_start = 0
-    for clause_end in sorted({*punctuation, *covered[rules.CONJUNCTION], len(tokens)}):
-        clause = range(clause_start, clause_end)
-        if not covered[rules.RESOLVED].isdisjoint(clause):
-            ignored.update(range(max(0, clause_start - rules.RESOLVED_SCOPE), clause_end))
-        elif not covered[rules.HYPOTHETICAL].isdisjoint(clause) or (
-            not past.isdisjoint(clause) and covered[rules.PRESENT].isdisjoint(clause)
-        ):
-            ignored.update(clause)
-        clause_start = clause_end
-    return ignored
+def find_negated_indices(spans: Spans) -> set[int]:
+    """Return the indices after each NEGATION, up to the first word that is no NEGATION_BRIDGE."""
+    negations = {start for start, _ in spans[rules.NEGATION]}
+    bridges = collect_indices(spans, rules.NEGATION_BRIDGE)
+    negated = set()
+    for negation_index in negations:
+        index = negation_index + 1
+        while index in bridges:
+            negated.add(index)
+            index += 1
+        negated.add(index)
+    return negated - negations
+
+
+def find_inactive_indices(tokens: list[str], spans: Spans, idioms: set[int]) -> set[int]:
+    """Return the indices of the tokens that describe something resolved, past or hypothetical."""
+    resolved = collect_indices(spans, rules.RESOLVED)
+    hypothetical = {start for start, _ in spans[rules.HYPOTHETICAL]} - idioms
+    past = {start for start, _ in spans[rules.PAST]} - idioms
+    if not (resolved or hypothetical or past):
+        return set()
+    present = collect_indices(spans, rules.PRESENT)
+    boundaries = {index for index, token in enumerate(tokens) if token in ".,"}
+    boundaries |= collect_indices(spans, rules.CONJUNCTION)
+
+    inactive: set[int] = set()
+    for start, end in pairwise(sorted({0, *boundaries, len(tokens)})):
+        clause = range(start, end)
+        if not resolved.isdisjoint(clause):
+            inactive.update(range(start - RESOLVED_SCOPE, end))
+        elif not past.isdisjoint(clause) and present.isdisjoint(clause):
+            inactive.update(clause)
+        elif markers := hypothetical.intersection(clause):
+            inactive.update(range(min(markers), end))
+    return inactive
 
 
 def find_occurrences(topic: Topic, text: str) -> Occurrences:
     tokens = split_words(text, TOKEN_PATTERN)
-    matches = find_matches(tokens)
-    ignored_indices = find_ignored_indices(tokens, matches)
+    spans = find_spans(tokens)
+    idioms = collect_indices(spans, rules.IDIOM)
+    ignored = idioms | find_negated_indices(spans) | find_inactive_indices(tokens, spans, idioms)
     occurrences: Occurrences = defaultdict(list)
-    for vocabulary, start, _ in matches:
-        if start not in ignored_indices:
-            occurrences[vocabulary].append(start)
-    for indices in occurrences.values():
-        indices.sort()
+    for vocabulary in spans.keys() - MODIFIERS:
+        occurrences[vocabulary] = sorted({start for start, _ in spans[vocabulary]} - ignored)
     if topic in rules.TOPIC_SUBJECTS:
         occurrences[rules.TOPIC_SUBJECTS[topic]] = list(range(len(tokens)))
     return occurrences
