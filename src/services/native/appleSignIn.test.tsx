@@ -1,6 +1,6 @@
 import {
-  AppleButton,
   appleAuth,
+  AppleButton,
   type AppleRequestResponse,
 } from '@invertase/react-native-apple-authentication';
 import { render } from '@testing-library/react-native';

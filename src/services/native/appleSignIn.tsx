@@ -1,6 +1,6 @@
 import {
-  AppleButton,
   appleAuth,
+  AppleButton,
 } from '@invertase/react-native-apple-authentication';
 import { StyleSheet } from 'react-native';
 
