@@ -1,0 +1,5 @@
+import type { SessionManager } from '../session/SessionManager';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [SessionContext, useSessionManager] =
+  createRequiredContext<SessionManager>('SessionContext');
