@@ -1,0 +1,34 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+import { Screen } from './Screen';
+import { StatusMessage } from './StatusMessage';
+
+export class ErrorBoundary extends Component<
+  PropsWithChildren,
+  { hasError: boolean }
+> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <Screen>
+        <StatusMessage
+          picture="home"
+          title="Algo ha salido mal"
+          description="Tus preguntas y tus créditos están a salvo."
+          action={{
+            label: 'Volver a empezar',
+            onPress: () => this.setState({ hasError: false }),
+          }}
+        />
+      </Screen>
+    );
+  }
+}
