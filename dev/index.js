@@ -1,5 +1,6 @@
 // Entry point of debug builds: the development server and its fake store.
 import { AppRegistry, NativeModules } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
@@ -19,7 +20,11 @@ const services = {
 };
 
 function Root() {
-  return <App services={services} />;
+  return (
+    <SafeAreaProvider>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
 }
 
 AppRegistry.registerComponent(appName, () => Root);
