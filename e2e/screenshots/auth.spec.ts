@@ -46,6 +46,7 @@ test('email form', async ({ app, user }) => {
 test('password reset', async ({ app }) => {
   await app.restart();
   await app.press('Continuar con el correo');
+  await app.openTab('Iniciar sesión');
   await app.press('He olvidado mi contraseña');
   await capture(app, 'reset-email', app.getButton('Enviar código'));
   await app.getField('Correo electrónico').fill(LONG_EMAIL);

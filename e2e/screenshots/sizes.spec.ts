@@ -14,6 +14,7 @@ for (const viewport of [
       await app.restart();
       await capture(app, 'main-welcome', app.getButton('Continuar con Apple'));
       await app.press('Continuar con el correo');
+      await app.openTab('Iniciar sesión');
       await capture(app, 'main-email', app.getHeading('Hola de nuevo'));
       await app.startAs(user);
       await capture(app, 'main-home', app.getButton('Saldo: 5 créditos'));

@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 
 async function requestResetCode(app: AppPage, email: string) {
   await app.press('Continuar con el correo');
+  await app.openTab('Iniciar sesión');
   await app.getField('Correo electrónico').fill(email);
   await app.press('He olvidado mi contraseña');
   await app.press('Enviar código');

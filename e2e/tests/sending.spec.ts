@@ -56,6 +56,21 @@ test('a photo question repeated after a lost response and a restart charges once
   ]);
 });
 
+test('a lost response that took the last credit can still be sent again', async ({
+  app,
+  user,
+}) => {
+  await user.spendCredits(4);
+  await app.writeQuestion('car');
+  await sendAndLoseResponse(app);
+  await expect(app.getButton('Saldo: 0 créditos')).toBeVisible();
+
+  await app.sendButton.click();
+
+  await app.waitForAnswer();
+  expect(await user.listQuestions()).toHaveLength(5);
+});
+
 test('an edited text after a lost response opens the first question', async ({
   app,
   user,

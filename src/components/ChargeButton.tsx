@@ -18,6 +18,8 @@ interface ChargeButtonProps {
   errorMessage?: string;
   /** Whether removing the photo would lower the cost. */
   isPhotoRemovable?: boolean;
+  /** Whether a lost request may already have paid, so that a low balance must not block. */
+  mayBePaid?: boolean;
   isDisabled?: boolean;
   variant?: 'primary' | 'text';
   Icon?: LucideIcon;
@@ -30,6 +32,7 @@ export function ChargeButton({
   progressLabel,
   errorMessage,
   isPhotoRemovable,
+  mayBePaid,
   isDisabled,
   ...buttonProps
 }: ChargeButtonProps) {
@@ -37,6 +40,7 @@ export function ChargeButton({
   const isOnline = useIsOnline();
   // While the balance is unknown, the server decides.
   const balance = useAccountQuery().data?.balance ?? cost;
+  const lacksCredits = balance < cost && !mayBePaid;
   const isLoading = progressLabel !== undefined;
 
   function renderNotice() {
@@ -45,11 +49,11 @@ export function ChargeButton({
         <Notice
           kind="neutral"
           Icon={WifiOff}
-          message={`${OFFLINE_TITLE}. Podrás enviarla cuando vuelva la red.`}
+          message={`${OFFLINE_TITLE}. Podrás enviarla al volver la red.`}
         />
       );
     }
-    if (balance < cost) {
+    if (lacksCredits) {
       const photoHint =
         isPhotoRemovable && balance > 0 ? ' Sin foto cuesta solo 1.' : '';
       return (
@@ -70,7 +74,7 @@ export function ChargeButton({
       {!isLoading && renderNotice()}
       <Button
         label={progressLabel ?? `${verb} · ${formatCredits(cost)}`}
-        isDisabled={isDisabled || !isOnline || balance < cost}
+        isDisabled={isDisabled || !isOnline || lacksCredits}
         isLoading={isLoading}
         {...buttonProps}
       />

@@ -22,7 +22,7 @@ export class ErrorBoundary extends Component<
         <StatusMessage
           picture="home"
           title="Algo ha salido mal"
-          description="Tus preguntas y tus créditos están a salvo."
+          description="No has perdido ninguna pregunta ni ningún crédito."
           action={{
             label: 'Volver a empezar',
             onPress: () => this.setState({ hasError: false }),

@@ -21,7 +21,7 @@ export function LoadingState({ error, onRetry }: LoadingStateProps) {
       <StatusMessage
         picture={WifiOff}
         title={OFFLINE_TITLE}
-        description="Comprueba tu red. Lo cargaremos en cuanto vuelva la conexión."
+        description="No hay nada guardado en este móvil. Comprueba tu red para cargarlo."
         action={isOnline ? action : undefined}
       />
     );

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -47,7 +47,6 @@ export function ScreenFrame({
 
 interface ScreenProps extends ScreenFrameProps {
   bottomPadding?: number;
-  scrollRef?: Ref<ScrollView>;
 }
 
 /** A screen whose children scroll in one padded column. */
@@ -55,7 +54,6 @@ export function Screen({
   header,
   footer,
   bottomPadding,
-  scrollRef,
   children,
 }: PropsWithChildren<ScreenProps>) {
   const insets = useSafeAreaInsets();
@@ -64,7 +62,6 @@ export function Screen({
   return (
     <ScreenFrame header={header} footer={footer}>
       <ScrollView
-        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           screenStyles.content,

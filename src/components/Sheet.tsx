@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   content: {
-    gap: spacing.md,
+    gap: 14,
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: spacing.xxl + spacing.xs,
   },

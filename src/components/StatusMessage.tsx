@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   large: { width: 168, height: 168 },
   small: { width: 112, height: 112 },
   description: { maxWidth: 300 },
-  action: { minWidth: 160, maxWidth: '100%', marginTop: spacing.sm },
+  action: { minWidth: 210, maxWidth: '100%', marginTop: spacing.sm },
 });

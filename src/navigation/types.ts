@@ -11,7 +11,7 @@ export type TabParams = {
 
 export type StackParams = {
   Welcome: undefined;
-  Email: undefined;
+  Email: { isNewAccount: boolean };
   PasswordReset: { email: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Ask: { topic: Topic; editedQuestionId?: string };

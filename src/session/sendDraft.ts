@@ -50,7 +50,7 @@ async function postDraft(
   };
   // The key and the photo id reach the disk first, so that a send repeated
   // after a lost response or a restart is the same request.
-  await user.drafts.save(draftId, { ...draft, photo });
+  await user.drafts.save(draftId, { ...draft, photo, isUnconfirmed: true });
   try {
     return await user.api.createQuestion({
       topic,
@@ -59,6 +59,13 @@ async function postDraft(
       idempotencyKey: draft.idempotencyKey,
     });
   } catch (error) {
+    if (hasErrorCode(error, 'insufficient_credits')) {
+      await user.drafts.save(draftId, {
+        ...draft,
+        photo,
+        isUnconfirmed: false,
+      });
+    }
     // The server removes a photo that stays unattached for an hour.
     if (draft.photo?.id && hasErrorCode(error, 'photo_not_found')) {
       return postDraft(user, picker, {
@@ -94,6 +101,7 @@ export async function sendDraft(
     await user.drafts.save(request.draftId, {
       ...detachUpload(request.draft),
       idempotencyKey: createIdempotencyKey(),
+      isUnconfirmed: false,
     });
     return { questionId: error.details.questionId, wasAlreadySent: true };
   }

@@ -12,6 +12,8 @@ export interface Draft {
   text: string;
   photo: DraftPhoto | null;
   idempotencyKey: string;
+  /** True while a send has no definite result, so its credits may already be reserved. */
+  isUnconfirmed?: boolean;
 }
 
 /** Keyed by the topic, or by the id of the failed question that is being edited. */

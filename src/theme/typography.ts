@@ -17,6 +17,12 @@ export const textStyles = StyleSheet.create({
     lineHeight: 38,
     letterSpacing: -0.5,
   },
+  compactDisplay: {
+    fontFamily: fonts.serif,
+    fontSize: 26,
+    lineHeight: 32,
+    letterSpacing: -0.4,
+  },
   title: {
     fontFamily: fonts.serif,
     fontSize: 24,
@@ -45,6 +51,7 @@ export type TextVariant = keyof typeof textStyles;
 export const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   figure: 1.3,
   display: 1.3,
+  compactDisplay: 1.4,
   title: 1.5,
   heading: 1.7,
 };

@@ -65,6 +65,7 @@ export function AskScreen({ navigation, route }: ScreenProps<'Ask'>) {
         verb="Preguntar"
         cost={getQuestionCost(draft.photo !== null)}
         isPhotoRemovable={draft.photo !== null}
+        mayBePaid={draft.isUnconfirmed}
         isDisabled={textError !== undefined}
         progressLabel={isSending ? progressLabel : undefined}
         errorMessage={error ? describeSendError(error) : undefined}
@@ -102,7 +103,7 @@ export function AskScreen({ navigation, route }: ScreenProps<'Ask'>) {
       <View style={[commonStyles.tightRow, styles.note]}>
         <ShieldCheck size={18} color={colors.textMuted} />
         <Typography variant="caption" isMuted style={commonStyles.fill}>
-          Te responde una IA. Tu texto y tu foto solo se usan para eso.
+          Te responde una IA. Tu texto y tu foto solo se usan para responderte.
         </Typography>
       </View>
       {SITUATIONS[topic].length > 0 && (

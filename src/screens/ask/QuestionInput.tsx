@@ -47,7 +47,7 @@ export function QuestionInput({
         aria-label="Tu pregunta"
         value={text}
         readOnly={!isEditable}
-        placeholder={`Por ejemplo: «${TOPICS[topic].placeholder}»`}
+        placeholder={`Por ejemplo: ${TOPICS[topic].placeholder}`}
         placeholderTextColor={colors.textMuted}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
@@ -70,11 +70,12 @@ export function QuestionInput({
 const styles = StyleSheet.create({
   box: { borderWidth: 1, borderRadius: radius.input },
   input: {
-    minHeight: 140,
+    minHeight: 120,
     // Longer text scrolls inside the field, which keeps the caret above the keyboard.
-    maxHeight: 190,
+    maxHeight: 168,
     paddingHorizontal: spacing.lg,
-    paddingTop: 14,
+    marginTop: 14,
+    paddingTop: 0,
     paddingBottom: 0,
     verticalAlign: 'top',
   },

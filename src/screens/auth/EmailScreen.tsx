@@ -15,8 +15,8 @@ import { type FormErrors, hasErrors, toFormErrors } from './formErrors';
 import { FormScreen } from './FormScreen';
 import { getModeLabel, ModeSwitch } from './ModeSwitch';
 
-export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
-  const [isNewAccount, setIsNewAccount] = useState(false);
+export function EmailScreen({ navigation, route }: ScreenProps<'Email'>) {
+  const [isNewAccount, setIsNewAccount] = useState(route.params.isNewAccount);
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [errors, setErrors] = useState<FormErrors>({});

@@ -39,11 +39,10 @@ export function TopicMosaic() {
 const styles = StyleSheet.create({
   mosaic: {
     flexGrow: 1,
-    minHeight: 130,
+    minHeight: 120,
     maxHeight: 320,
     gap: 10,
     marginTop: spacing.md,
-    marginBottom: spacing.md,
   },
   row: { flex: 1, flexDirection: 'row', gap: 10 },
   tile: { flex: 1, borderRadius: radius.card },

@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../navigation/types';
 import type { EndReason } from '../../session/SessionManager';
 import { BUTTON_HEIGHT, commonStyles } from '../../theme/layout';
 import { useIsDarkMode } from '../../theme/useColors';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { TopicMosaic } from './TopicMosaic';
 
 const END_NOTICES: Partial<Record<EndReason, NoticeProps>> = {
@@ -33,13 +34,15 @@ function describeAppleError(error: Error): string {
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { appleSignIn } = useServices();
   const isDarkMode = useIsDarkMode();
+  const isNarrow = useIsNarrow();
   const session = useSessionManager().getValue();
   const { mutate, isPending, error } = useAppleSignInMutation();
-  const endNotice =
-    session.status === 'anonymous' && session.endReason
-      ? END_NOTICES[session.endReason]
-      : undefined;
-  const notice = error ? { message: describeAppleError(error) } : endNotice;
+  const endReason =
+    session.status === 'anonymous' ? session.endReason : undefined;
+  const hasAccount = endReason === 'signedOut' || endReason === 'expired';
+  const notice = error
+    ? { message: describeAppleError(error) }
+    : endReason && END_NOTICES[endReason];
 
   const footer = (
     <View style={screenStyles.footer}>
@@ -59,7 +62,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         label="Continuar con el correo"
         Icon={Mail}
         isDisabled={isPending}
-        onPress={() => navigation.navigate('Email')}
+        onPress={() =>
+          navigation.navigate('Email', { isNewAccount: !hasAccount })
+        }
       />
       <Typography variant="caption" isMuted align="center">
         5 créditos gratis · Sin tarjeta · Sin anuncios
@@ -72,7 +77,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <TopicMosaic />
       <View style={commonStyles.stack}>
         <Wordmark variant="title" />
-        <Typography role="heading" variant="display">
+        <Typography
+          role="heading"
+          variant={isNarrow ? 'compactDisplay' : 'display'}
+        >
           Cuéntanos qué pasa.{'\n'}Sabrás qué hacer.
         </Typography>
         <Typography isMuted>

@@ -10,7 +10,7 @@ export function EmptyHistory({ topic }: { topic?: Topic }) {
     <StatusMessage
       picture={topic}
       title={`Nada en ${TOPICS[topic].name}`}
-      description="Aquí no hay ninguna pregunta de este tema."
+      description="No hay preguntas de este tema."
       action={{
         label: 'Hacer una pregunta',
         onPress: () => navigation.navigate('Ask', { topic }),

@@ -98,7 +98,7 @@ export function HistoryScreen() {
         ListHeaderComponent={
           hasAnyQuestion ? (
             <ConnectionNotice
-              detail="Puedes leer lo guardado en este móvil."
+              detail="Puedes leer lo guardado."
               error={query.error}
               onRetry={query.refetch}
             />

@@ -12,6 +12,7 @@ import { useAccountQuery } from '../../hooks/useAccountQuery';
 import { useForegroundTime } from '../../hooks/useForegroundTime';
 import { useTabBarPadding } from '../../navigation/TabBar';
 import { commonStyles, spacing } from '../../theme/layout';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { getGreeting } from '../../utils/dates';
 import { TopicTile } from './TopicTile';
 
@@ -19,6 +20,7 @@ const ROWS = [0, 2, 4].map(start => TOPIC_ORDER.slice(start, start + 2));
 
 export function HomeScreen() {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { error, refetch } = useAccountQuery();
   const now = useForegroundTime();
   const header = (
@@ -33,7 +35,10 @@ export function HomeScreen() {
     <Screen header={header} bottomPadding={useTabBarPadding()}>
       <View>
         <Typography isMuted>{getGreeting(now)}</Typography>
-        <Typography role="heading" variant="display">
+        <Typography
+          role="heading"
+          variant={isNarrow ? 'compactDisplay' : 'display'}
+        >
           ¿En qué te ayudamos?
         </Typography>
       </View>

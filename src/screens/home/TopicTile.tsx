@@ -7,6 +7,7 @@ import { Typography } from '../../components/Typography';
 import { TOPICS } from '../../content/topics';
 import { radius, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 
 export function TopicTile({
   topic,
@@ -17,11 +18,16 @@ export function TopicTile({
 }) {
   const { container, foreground } = useColors().topic[topic];
   const { name, tagline } = TOPICS[topic];
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={`${name}. ${tagline}`}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: container }]}
+      style={[
+        styles.tile,
+        isNarrow && styles.narrowTile,
+        { backgroundColor: container },
+      ]}
     >
       <View style={styles.pictureArea}>
         <View style={styles.picture}>
@@ -31,7 +37,11 @@ export function TopicTile({
       <Typography variant="heading" maxFontSizeMultiplier={1.3}>
         {name}
       </Typography>
-      <Typography variant="caption" color={foreground}>
+      <Typography
+        variant="caption"
+        color={foreground}
+        style={isNarrow && styles.narrowTagline}
+      >
         {tagline}
       </Typography>
     </Touchable>
@@ -47,6 +57,8 @@ const styles = StyleSheet.create({
     paddingBottom: 14,
     borderRadius: radius.card,
   },
+  narrowTile: { paddingLeft: 10, paddingRight: 2 },
+  narrowTagline: { fontSize: 12 },
   pictureArea: { flexGrow: 1, minHeight: 60, marginBottom: spacing.xs },
   picture: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '80%' },
 });

@@ -48,7 +48,7 @@ export function DeleteAccountSheet({
     <Sheet
       isVisible={isVisible}
       overline={`Paso ${step} de 2`}
-      title={step === 1 ? '¿Borrar tu cuenta?' : '¿Seguro del todo?'}
+      title={step === 1 ? '¿Borrar tu cuenta?' : 'Última confirmación'}
       onRequestClose={() => !isPending && onRequestClose()}
       onClosed={restart}
     >

@@ -36,7 +36,7 @@ export function ProfileScreen() {
         bottomPadding={useTabBarPadding()}
       >
         <ConnectionNotice
-          detail="Estos datos pueden no estar al día."
+          detail="Estos datos son los guardados."
           error={error}
           onRetry={refetch}
         />
