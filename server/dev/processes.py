@@ -26,8 +26,7 @@ class ServerProcess:
 
     process: subprocess.Popen[bytes]
 
-    def __init__(self, target: str, environment: dict[str, str], log_path: Path) -> None:
-        port = find_free_port()
+    def __init__(self, target: str, environment: dict[str, str], log_path: Path, port: int) -> None:
         self.url = f"http://127.0.0.1:{port}"
         self.log_path = log_path
         self._command = [
@@ -64,8 +63,10 @@ class ServerProcess:
 
 
 @contextmanager
-def run_server(target: str, environment: dict[str, str], log_path: Path) -> Iterator[ServerProcess]:
-    server = ServerProcess(target, environment, log_path)
+def run_server(
+    target: str, environment: dict[str, str], log_path: Path, port: int | None = None
+) -> Iterator[ServerProcess]:
+    server = ServerProcess(target, environment, log_path, port or find_free_port())
     server.start()
     try:
         yield server
