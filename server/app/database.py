@@ -1,5 +1,7 @@
 """Connection pools and transactions."""
 
+import asyncio
+from collections.abc import Sequence
 from contextlib import AbstractAsyncContextManager
 from typing import Any
 from urllib.parse import parse_qsl, urlencode
@@ -7,7 +9,6 @@ from urllib.parse import parse_qsl, urlencode
 import asyncpg
 from sqlalchemy import event, exc, func, select
 from sqlalchemy.ext.asyncio import (
-    AsyncConnection,
     AsyncEngine,
     async_sessionmaker,
     create_async_engine,
@@ -34,16 +35,20 @@ def reject_closed_connection(connection: Any, *_: object) -> None:
         raise exc.DisconnectionError
 
 
+def create_connect_options(database_url: str, statement_timeout: float | None) -> dict[str, Any]:
+    return {
+        "dsn": remove_unsupported_options(database_url),
+        "timeout": CONNECT_TIMEOUT_SECONDS,
+        "command_timeout": statement_timeout,
+    }
+
+
 def create_engine(
     database_url: str, statement_timeout: float | None = STATEMENT_TIMEOUT_SECONDS, **options: Any
 ) -> AsyncEngine:
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={
-            "dsn": remove_unsupported_options(database_url),
-            "timeout": CONNECT_TIMEOUT_SECONDS,
-            "command_timeout": statement_timeout,
-        },
+        connect_args=create_connect_options(database_url, statement_timeout),
         hide_parameters=True,
         **options,
     )
@@ -51,18 +56,24 @@ def create_engine(
     return engine
 
 
+async def skip_reset(_: asyncpg.Connection) -> None:
+    """Save the pool's reset query: a plain SELECT leaves no state on the connection."""
+
+
 class Database:
-    """Two pools, so that transactions that wait for a row lock never delay a read."""
+    """Separate pools, so that transactions that wait for a row lock never delay a read."""
 
     def __init__(self, database_url: str) -> None:
-        options = {"max_overflow": 0, "pool_recycle": CONNECTION_LIFETIME_SECONDS}
-        self._write_engine = create_engine(database_url, pool_size=10, **options)
+        options: dict[str, Any] = {"max_overflow": 0, "pool_recycle": CONNECTION_LIFETIME_SECONDS}
+        self._database_url = database_url
+        self._write_engine = create_engine(database_url, pool_size=5, **options)
         self._read_engine = create_engine(
-            database_url, pool_size=5, isolation_level="AUTOCOMMIT", **options
+            database_url, pool_size=3, isolation_level="AUTOCOMMIT", **options
         )
         self._write_sessions = async_sessionmaker(
             self._write_engine, class_=AsyncSession, expire_on_commit=False
         )
+        self._driver_pool: asyncpg.Pool | None = None
 
     def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Open a transaction that commits on exit and rolls back on an exception."""
@@ -72,13 +83,25 @@ class Database:
         """Open a session without a transaction."""
         return AsyncSession(self._read_engine)
 
-    def connect(self) -> AsyncConnection:
-        """Open a connection without a transaction or the ORM."""
-        return self._read_engine.connect()
+    async def fetch_row(self, sql: str, arguments: Sequence[object]) -> dict[str, Any] | None:
+        """Run a compiled SELECT on the driver, which halves its cost. JSON stays text."""
+        if self._driver_pool is None:
+            # With min_size=0 this opens no connection and does not yield to another task.
+            self._driver_pool = await asyncpg.create_pool(
+                **create_connect_options(self._database_url, statement_timeout=None),
+                min_size=0,
+                max_size=12,
+                reset=skip_reset,
+            )
+        async with asyncio.timeout(STATEMENT_TIMEOUT_SECONDS):
+            record = await self._driver_pool.fetchrow(sql, *arguments)
+        return dict(record) if record else None
 
     async def close(self) -> None:
         await self._write_engine.dispose()
         await self._read_engine.dispose()
+        if self._driver_pool:
+            await self._driver_pool.close()
 
 
 async def lock_key(db: AsyncSession, key: str) -> None:

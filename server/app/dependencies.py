@@ -11,6 +11,8 @@ from app.context import AppContext
 from app.errors import ApiError, ErrorCode
 from app.hashing import hash_text
 
+read_bearer = HTTPBearer(auto_error=False)
+
 
 async def get_context(request: Request) -> AppContext:
     context: AppContext = request.app.state.context
@@ -22,7 +24,7 @@ async def get_client_address(request: Request) -> str:
 
 
 async def get_token_hash(
-    bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
+    bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(read_bearer)],
 ) -> str:
     if bearer is None:
         raise ApiError(ErrorCode.INVALID_SESSION)

@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn app.main:app`."""
 
+import gc
+
 import httpx2
 
 from app.answers.chat_completions import ChatCompletionsModel
@@ -32,3 +34,6 @@ app = create_app(
     apple=AppleClient(apple_settings, httpx2.AsyncClient()) if apple_settings else None,
     mailer=SmtpMailer(smtp_settings) if smtp_settings else None,
 )
+
+# Spares the long-lived start-up objects from every full collection, which would stall polls.
+gc.freeze()

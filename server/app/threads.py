@@ -7,8 +7,8 @@ from typing import TypeVar
 
 ResultT = TypeVar("ResultT")
 
-# Two threads bound the memory that concurrent password hashes and decoded photos use.
-_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="cpu")
+# One thread, because each password hash or decoded photo takes about 20 MB.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="cpu")
 
 
 async def run_cpu_bound(function: Callable[[], ResultT]) -> ResultT:

@@ -3,8 +3,9 @@
 from base64 import b64encode
 
 import httpx2
-from openai import APIStatusError, AsyncOpenAI
-from openai.types.chat import ChatCompletionContentPartParam
+from openai import APIStatusError, AsyncOpenAI, DefaultAioHttpClient
+from openai.types.chat import ChatCompletion, ChatCompletionContentPartParam
+from openai.types.chat.completion_create_params import CompletionCreateParamsNonStreaming
 
 from app.answers.enums import FailureCode
 from app.answers.model import ModelCallError, ModelRequest
@@ -23,39 +24,48 @@ def create_user_content(request: ModelRequest) -> list[ChatCompletionContentPart
     return content
 
 
+def create_body(model_name: str, request: ModelRequest) -> CompletionCreateParamsNonStreaming:
+    return {
+        "model": model_name,
+        "messages": [
+            {"role": "system", "content": get_system_prompt(request.topic)},
+            {"role": "user", "content": create_user_content(request)},
+        ],
+        "response_format": {
+            "type": "json_schema",
+            "json_schema": {
+                "name": f"{request.topic}_reply",
+                "strict": True,
+                "schema": get_reply_schema(request.topic),
+            },
+        },
+        "max_completion_tokens": MAX_COMPLETION_TOKENS,
+        "store": False,
+    }
+
+
 class ChatCompletionsModel:
     def __init__(
         self, settings: ModelSettings, http_client: httpx2.AsyncClient | None = None
     ) -> None:
         self._model_name = settings.name
-        self._completions = AsyncOpenAI(
+        self._client = AsyncOpenAI(
             base_url=str(settings.base_url),
             # The client requires a key, and would otherwise read OPENAI_API_KEY.
             api_key=settings.api_key.get_secret_value() if settings.api_key else "none",
             max_retries=0,
             # The caller's deadline covers the whole call.
             timeout=None,
-            http_client=http_client,
-        ).chat.completions
+            # The default transport's cost per call grows with the number of calls in progress.
+            http_client=http_client or DefaultAioHttpClient(),
+        )
 
     async def complete(self, request: ModelRequest) -> str:
+        body = create_body(self._model_name, request)
         try:
-            completion = await self._completions.create(
-                model=self._model_name,
-                messages=[
-                    {"role": "system", "content": get_system_prompt(request.topic)},
-                    {"role": "user", "content": create_user_content(request)},
-                ],
-                response_format={
-                    "type": "json_schema",
-                    "json_schema": {
-                        "name": f"{request.topic}_reply",
-                        "strict": True,
-                        "schema": get_reply_schema(request.topic),
-                    },
-                },
-                max_completion_tokens=MAX_COMPLETION_TOKENS,
-                store=False,
+            # `chat.completions.create` would spend milliseconds converting this JSON-ready body.
+            completion = await self._client.post(
+                "/chat/completions", body=body, cast_to=ChatCompletion
             )
         except APIStatusError as error:
             raise ModelCallError(FailureCode.MODEL_ERROR, f"HTTP {error.status_code}") from None

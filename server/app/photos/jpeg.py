@@ -1,4 +1,5 @@
 from io import BytesIO
+from tempfile import TemporaryFile
 
 from PIL import Image, ImageOps
 
@@ -14,7 +15,8 @@ def decode_jpeg(data: bytes) -> Image.Image:
         # Opening reads only the header, so this precedes any pixel decoding.
         if max(image.size) > MAX_SIDE_PIXELS:
             raise ApiError(ErrorCode.INVALID_PHOTO, f"file exceeds {MAX_SIDE_PIXELS} px per side.")
-        return ImageOps.exif_transpose(image.convert("RGB"))
+        ImageOps.exif_transpose(image, in_place=True)
+        return image.convert("RGB")
 
 
 def normalize_jpeg(data: bytes) -> bytes:
@@ -29,6 +31,8 @@ def normalize_jpeg(data: bytes) -> bytes:
         # Pillow reports a corrupt file with many exception types.
         raise ApiError(ErrorCode.INVALID_PHOTO) from None
     image.info.clear()
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+    # Pillow releases the GIL only when it encodes to a real file; a BytesIO would stall requests.
+    with TemporaryFile() as output:
+        image.save(output, "JPEG", quality=JPEG_QUALITY)
+        output.seek(0)
+        return output.read()

@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, inspect, select
+from pydantic_core import from_json
+from sqlalchemy import and_, bindparam, inspect, make_url, select
 from sqlmodel import col
 
 from app.auth.models import UserSession
@@ -25,15 +26,18 @@ POLL_STATEMENT = (
         ),
     )
     .where(IS_VALID_SESSION)
+    .compile(dialect=make_url("postgresql+asyncpg://").get_dialect()())
 )
+POLL_SQL = str(POLL_STATEMENT)
+PARAMETER_NAMES = POLL_STATEMENT.positiontup or []
 
 
 async def poll_question(database: Database, token_hash: str, question_id: UUID) -> QuestionResponse:
     parameters = {"question_id": question_id, **bind_session_token(token_hash)}
-    async with database.connect() as connection:
-        row = (await connection.execute(POLL_STATEMENT, parameters)).first()
+    row = await database.fetch_row(POLL_SQL, [parameters[name] for name in PARAMETER_NAMES])
     if row is None:
         raise ApiError(ErrorCode.INVALID_SESSION)
-    if row.id is None:
+    if row["id"] is None:
         raise ApiError(ErrorCode.NOT_FOUND)
-    return QuestionResponse.model_validate(row._asdict())
+    row["answer"] = row["answer"] and from_json(row["answer"])
+    return QuestionResponse.model_validate(row)

@@ -1,9 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
-from app.dependencies import Context, TokenHash, UserId
+from app.dependencies import Context, UserId, get_context, get_token_hash, read_bearer
 from app.errors import ErrorCode, describe_errors
 from app.questions import service
 from app.questions.polling import poll_question
@@ -17,10 +17,15 @@ from app.questions.schemas import (
 router = APIRouter(tags=["questions"], responses=describe_errors(ErrorCode.INVALID_SESSION))
 
 
-@router.get("/questions/{question_id}", responses=describe_errors(ErrorCode.NOT_FOUND))
-async def get_question(
-    context: Context, token_hash: TokenHash, question_id: UUID
-) -> QuestionResponse:
+@router.get(
+    "/questions/{question_id}",
+    responses=describe_errors(ErrorCode.NOT_FOUND),
+    openapi_extra={"security": [{read_bearer.scheme_name: []}]},
+)
+async def get_question(request: Request, question_id: UUID) -> QuestionResponse:
+    # Called directly, because resolving these dependencies takes a sixth of a poll's time.
+    context = await get_context(request)
+    token_hash = await get_token_hash(await read_bearer(request))
     return await poll_question(context.database, token_hash, question_id)
 
 

@@ -4,8 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,6 +12,16 @@ from app.clock import get_current_time
 from app.errors import ApiError, ErrorCode
 from app.hashing import hash_text
 from app.rate_limits.models import RateCounter
+
+# As text, because SQLAlchemy compiles its ON CONFLICT construct again for every execution.
+COUNT_HIT = text("""
+    INSERT INTO rate_counter AS c (subject_hash, action, address_hash, hit_count, expires_at)
+    VALUES (:subject_hash, :action, :address_hash, 1, :window_end)
+    ON CONFLICT (subject_hash, action, address_hash) DO UPDATE SET
+        hit_count = CASE WHEN c.expires_at > :now THEN c.hit_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN c.expires_at > :now THEN c.expires_at ELSE :window_end END
+    RETURNING hit_count, expires_at
+""")
 
 
 @dataclass(frozen=True)
@@ -53,20 +62,9 @@ async def count_hit(
     """
     now = get_current_time()
     key = create_counter_key(limit, subject, address)
-    is_open = col(RateCounter.expires_at) > now
-    statement = (
-        insert(RateCounter)
-        .values(**key, hit_count=1, expires_at=now + limit.window)
-        .on_conflict_do_update(
-            index_elements=list(key),
-            set_={
-                "hit_count": case((is_open, col(RateCounter.hit_count) + 1), else_=1),
-                "expires_at": case((is_open, RateCounter.expires_at), else_=now + limit.window),
-            },
-        )
-        .returning(col(RateCounter.hit_count), col(RateCounter.expires_at))
-    )
-    hit_count, expires_at = (await db.exec(statement)).one()
+    parameters = {**key, "now": now, "window_end": now + limit.window}
+    connection = await db.connection()
+    hit_count, expires_at = (await connection.execute(COUNT_HIT, parameters)).one()
     if hit_count > limit.max_count:
         raise create_rate_limit_error(expires_at)
 

@@ -18,8 +18,8 @@ WHERE delta IS DISTINCT FROM CASE WHEN status = 'answered' THEN -cost END
 
 
 async def select_values(database, statement):
-    async with database.connect() as connection:
-        return list(await connection.scalars(text(statement)))
+    async with database.read() as db:
+        return list((await db.exec(text(statement))).scalars())
 
 
 async def assert_ledger_invariant(database):
