@@ -74,16 +74,18 @@ export const HistoryRow = memo(function Row({
     <View aria-hidden>
       <RectButton
         onPress={requestDeletion}
-        style={[styles.deleteButton, { backgroundColor: colors.dangerFill }]}
+        style={[commonStyles.fill, { backgroundColor: colors.dangerFill }]}
       >
-        <Trash size={20} color={colors.onDangerFill} />
-        <Typography
-          variant="label"
-          color={colors.onDangerFill}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          Borrar
-        </Typography>
+        <View style={styles.deleteButton}>
+          <Trash size={20} color={colors.onDangerFill} />
+          <Typography
+            variant="label"
+            color={colors.onDangerFill}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            Borrar
+          </Typography>
+        </View>
       </RectButton>
     </View>
   );
