@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-const API_PORT = 8011;
+export const API_PORT = 8011;
 const PREVIEW_PORT = 5183;
 const OUTPUT_DIRECTORY = '../../build/e2e';
 
@@ -13,6 +13,23 @@ const chromiumPath =
   )
     .toString()
     .trim();
+
+export const SERVER_OPTIONS = {
+  timeout: 180_000,
+  // Lets the server drop its database.
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+} as const;
+
+export function createPreviewServer(mode: 'development' | 'production') {
+  return {
+    command:
+      `vite build --mode ${mode} --logLevel error --outDir ${OUTPUT_DIRECTORY} && ` +
+      `vite preview --logLevel silent --port ${PREVIEW_PORT} --outDir ${OUTPUT_DIRECTORY}`,
+    env: { API_PORT: String(API_PORT), NODE_ENV: mode },
+    port: PREVIEW_PORT,
+    timeout: SERVER_OPTIONS.timeout,
+  };
+}
 
 export default defineConfig({
   fullyParallel: true,
@@ -43,20 +60,12 @@ export default defineConfig({
   ],
   webServer: [
     {
+      ...SERVER_OPTIONS,
       command: `.venv/bin/python -m dev.e2e ${API_PORT}`,
       cwd: 'server',
       url: `http://127.0.0.1:${API_PORT}/health`,
-      // Lets the server drop its database.
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     },
-    {
-      // A development build, so that React's warnings reach the console.
-      command:
-        `vite build --mode development --minify false --logLevel error --outDir ${OUTPUT_DIRECTORY} && ` +
-        `vite preview --logLevel silent --port ${PREVIEW_PORT} --outDir ${OUTPUT_DIRECTORY}`,
-      env: { API_PORT: String(API_PORT), NODE_ENV: 'development' },
-      port: PREVIEW_PORT,
-      timeout: 180_000,
-    },
+    // A development build, so that React's warnings reach the console.
+    createPreviewServer('development'),
   ],
 });
