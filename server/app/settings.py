@@ -80,10 +80,13 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
 
 
 def load_optional_settings(settings_type: type[SettingsT]) -> SettingsT | None:
-    """Like `load_settings`, but return None when no variable of the group is set."""
+    """Like `load_settings`, but return None when the group's first variable is unset."""
+    first_field = next(iter(settings_type.model_fields))
     try:
         return settings_type()
     except ValidationError as error:
-        if all(item["input"] == {} for item in error.errors()):
+        if any(
+            item["loc"] == (first_field,) and item["type"] == "missing" for item in error.errors()
+        ):
             return None
     return load_settings(settings_type)

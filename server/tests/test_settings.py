@@ -50,6 +50,14 @@ def test_unset_optional_group_is_none():
     assert load_optional_settings(SmtpSettings) is None
 
 
+def test_other_variables_in_the_env_file_do_not_enable_a_group(tmp_path, monkeypatch):
+    env_file = tmp_path / ".env"
+    env_file.write_text("DATABASE_URL=postgresql:///atino\nMODEL_TIMEOUT_SECONDS=5\nMODEL_NAME=\n")
+    monkeypatch.setitem(ModelSettings.model_config, "env_file", env_file)
+
+    assert load_optional_settings(ModelSettings) is None
+
+
 def test_incomplete_optional_group_exits(environment):
     environment["SMTP_HOST"] = "localhost"
 
