@@ -28,6 +28,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../../build/preview',
     emptyOutDir: true,
+    minify: mode === 'production',
     rolldownOptions: { moduleTypes },
   },
   server: {

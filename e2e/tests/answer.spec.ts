@@ -80,6 +80,21 @@ test('a successful retry charges once', async ({ app, user }) => {
   expect(await user.getBalance()).toBe(4);
 });
 
+test('a retry without a response does not claim that nothing was spent', async ({
+  app,
+  user,
+}) => {
+  await user.setModelOutcome('error');
+  await app.ask('home');
+  await expect(app.getText('No se ha gastado ningún crédito')).toBeVisible();
+  await app.stopServer();
+
+  await app.press('Reintentar · 1 crédito');
+
+  await expect(app.getText('Sin conexión')).toBeVisible();
+  await expect(app.getText('No se ha gastado ningún crédito')).toBeHidden();
+});
+
 test('editing a failed question sends a new one', async ({ app, user }) => {
   await user.setModelOutcome('no_answer');
   await app.ask('home');

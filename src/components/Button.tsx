@@ -9,7 +9,7 @@ import {
   radius,
   spacing,
 } from '../theme/layout';
-import { useColors } from '../theme/useColors';
+import { useColors, useIsDarkMode } from '../theme/useColors';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -56,6 +56,8 @@ export function Button({
   isLoading = false,
 }: ButtonProps) {
   const colors = useColors();
+  // In dark mode, `border` disappears on a sheet.
+  const borderColor = useIsDarkMode() ? colors.inputBorder : colors.border;
   const { foreground, container } = getTone(
     colors,
     variant,
@@ -70,10 +72,7 @@ export function Button({
       style={[
         styles.button,
         variant === 'text' && styles.text,
-        variant === 'secondary' && [
-          styles.outlined,
-          { borderColor: colors.border },
-        ],
+        variant === 'secondary' && [styles.outlined, { borderColor }],
         { backgroundColor: container },
       ]}
     >

@@ -4,6 +4,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '../../api/errors';
 import type { FailureCode, Question } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -34,6 +35,9 @@ export function FailedQuestion({ question, hasBanner }: FailedQuestionProps) {
   const { mutate, isPending, error } = useRetryQuestionMutation(question.id);
   // Repeating an unanswerable question would fail in the same way.
   const leadsWithEdit = question.errorCode === 'unanswerable';
+
+  // The server may be answering, and charging for, a retry whose response was lost.
+  const isRetryUnconfirmed = hasErrorCode(error, 'unreachable');
 
   const retryButton = (
     <ChargeButton
@@ -67,11 +71,13 @@ export function FailedQuestion({ question, hasBanner }: FailedQuestionProps) {
         title="No hemos podido responder"
         description={FAILURE_MESSAGES[question.errorCode ?? 'model_error']}
       >
-        <Badge
-          label="No se ha gastado ningún crédito"
-          Icon={ShieldCheck}
-          tone={colors.severity.low}
-        />
+        {!isRetryUnconfirmed && (
+          <Badge
+            label="No se ha gastado ningún crédito"
+            Icon={ShieldCheck}
+            tone={colors.severity.low}
+          />
+        )}
       </StatusMessage>
       <View style={styles.actions}>
         {leadsWithEdit ? editButton : retryButton}

@@ -30,6 +30,28 @@ export function QuestionSummary({ question }: { question: Question }) {
   const isFoldable =
     question.text.length > MAX_UNFOLDED_LENGTH ||
     question.text.split('\n').length > FOLDED_LINE_COUNT;
+  const details = (
+    <View style={commonStyles.tightStack}>
+      <Typography
+        isMuted
+        numberOfLines={
+          isFoldable && !isExpanded ? FOLDED_LINE_COUNT : undefined
+        }
+      >
+        «{question.text}»
+      </Typography>
+      <View style={commonStyles.splitRow}>
+        <Typography variant="caption" isMuted>
+          {describeCharge(question)}
+        </Typography>
+        {isFoldable && (
+          <Typography variant="label" color={colors.primary}>
+            {isExpanded ? 'Ver menos' : 'Ver más'}
+          </Typography>
+        )}
+      </View>
+    </View>
+  );
   return (
     <View style={commonStyles.topRow}>
       {question.photoId ? (
@@ -37,32 +59,17 @@ export function QuestionSummary({ question }: { question: Question }) {
       ) : (
         <TopicIcon topic={question.topic} />
       )}
-      <View style={[commonStyles.fill, commonStyles.tightStack]}>
-        <Typography
-          selectable
-          isMuted
-          numberOfLines={
-            isFoldable && !isExpanded ? FOLDED_LINE_COUNT : undefined
-          }
-        >
-          «{question.text}»
-        </Typography>
-        <View style={commonStyles.splitRow}>
-          <Typography variant="caption" isMuted>
-            {describeCharge(question)}
-          </Typography>
-          {isFoldable && (
-            <Touchable
-              aria-expanded={isExpanded}
-              hitSlop={14}
-              onPress={() => setIsExpanded(!isExpanded)}
-            >
-              <Typography variant="label" color={colors.primary}>
-                {isExpanded ? 'Ver menos' : 'Ver más'}
-              </Typography>
-            </Touchable>
-          )}
-        </View>
+      <View style={commonStyles.fill}>
+        {isFoldable ? (
+          <Touchable
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          >
+            {details}
+          </Touchable>
+        ) : (
+          details
+        )}
       </View>
     </View>
   );

@@ -13,7 +13,7 @@ import { useSessionManager } from '../../contexts/SessionContext';
 import { useAppleSignInMutation } from '../../hooks/useAuthMutations';
 import type { ScreenProps } from '../../navigation/types';
 import type { EndReason } from '../../session/SessionManager';
-import { BUTTON_HEIGHT, commonStyles } from '../../theme/layout';
+import { BUTTON_HEIGHT, commonStyles, spacing } from '../../theme/layout';
 import { useIsDarkMode } from '../../theme/useColors';
 import { useIsNarrow } from '../../theme/useIsNarrow';
 import { TopicMosaic } from './TopicMosaic';
@@ -75,7 +75,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   return (
     <Screen footer={footer}>
       <TopicMosaic />
-      <View style={commonStyles.stack}>
+      <View
+        style={[commonStyles.stack, !isNarrow && { marginTop: spacing.md }]}
+      >
         <Wordmark variant="title" />
         <Typography
           role="heading"
