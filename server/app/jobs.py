@@ -3,17 +3,14 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 
-import structlog
-
 from app.accounts.deletion import finish_interrupted_deletions
 from app.auth.cleanup import delete_expired_secrets
 from app.context import AppContext
+from app.logs import log_and_suppress
 from app.photos.cleanup import delete_orphaned_files, delete_unattached_photos
 from app.questions.cleanup import fail_overdue_questions
 from app.rate_limits.cleanup import delete_expired_counters
 from app.subscriptions.cleanup import delete_ended_periods
-
-logger = structlog.get_logger()
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -31,10 +28,8 @@ INTERVAL_SECONDS: dict[Job, float] = {
 
 async def repeat_job(job: Job, context: AppContext) -> None:
     while True:
-        try:
+        with log_and_suppress("job_failed", job=job.__name__):
             await job(context)
-        except Exception:
-            logger.exception("job_failed", job=job.__name__)
         await asyncio.sleep(INTERVAL_SECONDS[job])
 
 

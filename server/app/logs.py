@@ -4,6 +4,8 @@ import logging
 import sys
 import time
 import traceback
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import structlog
 from structlog.typing import EventDict, Processor, WrappedLogger
@@ -21,6 +23,15 @@ def summarize_exception(_: WrappedLogger, __: str, event: EventDict) -> EventDic
                 for frame, line_number in traceback.walk_tb(error.__traceback__)
             ]
     return event
+
+
+@contextmanager
+def log_and_suppress(event: str, **fields: object) -> Iterator[None]:
+    """Log an exception as `event`, and continue after the block."""
+    try:
+        yield
+    except Exception:
+        structlog.get_logger().exception(event, **fields)
 
 
 def get_elapsed_ms(start: float) -> float:

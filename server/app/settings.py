@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, TypeVar
 
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
-from cryptography.hazmat.primitives.serialization import load_pem_public_key
+from cryptography.hazmat.primitives.serialization import load_pem_private_key, load_pem_public_key
 from pydantic import AfterValidator, Field, HttpUrl, SecretStr, StringConstraints, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -14,6 +14,11 @@ SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 def check_public_key(pem: str) -> str:
     if not isinstance(load_pem_public_key(pem.encode()), EllipticCurvePublicKey):
         raise ValueError("expected an elliptic curve public key")
+    return pem
+
+
+def check_private_key(pem: SecretStr) -> SecretStr:
+    load_pem_private_key(pem.get_secret_value().encode(), password=None)
     return pem
 
 
@@ -51,7 +56,7 @@ class AppleSettings(EnvironmentSettings):
     client_id: str
     team_id: str
     key_id: str
-    private_key: SecretStr
+    private_key: Annotated[SecretStr, AfterValidator(check_private_key)]
 
 
 class SmtpSettings(EnvironmentSettings):

@@ -63,6 +63,15 @@ async def test_uploads_recover_with_the_photo_directory(server, user):
     assert server.list_photo_files() == [photo_id]
 
 
+async def test_deletion_is_unavailable_while_the_photo_volume_is_missing(server, user):
+    question_id = await user.ask_with_photo()
+    server.photo_directory.rename(server.photo_directory.with_suffix(".moved"))
+
+    response = await user.send("DELETE", f"/questions/{question_id}")
+
+    assert get_error(response) == UNAVAILABLE
+
+
 async def test_question_stays_while_its_photo_cannot_be_deleted(server, user):
     question_id = await user.ask_with_photo()
     await server.complete_calls()

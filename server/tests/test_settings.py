@@ -2,6 +2,7 @@ import pytest
 
 from app.database import remove_unsupported_options
 from app.settings import (
+    AppleSettings,
     ModelSettings,
     Settings,
     SmtpSettings,
@@ -14,7 +15,7 @@ from app.settings import (
 def environment(monkeypatch):
     environment = {"DATABASE_URL": "postgres://localhost/atino", "PHOTO_DIRECTORY": "photos"}
     monkeypatch.setattr("os.environ", environment)
-    for settings_type in (Settings, ModelSettings, SmtpSettings):
+    for settings_type in (Settings, AppleSettings, ModelSettings, SmtpSettings):
         monkeypatch.setitem(settings_type.model_config, "env_file", None)
     return environment
 
@@ -34,6 +35,7 @@ def test_allowance_defaults_to_100():
         (Settings, "DATABASE_URL", "mysql://localhost/atino"),
         (Settings, "PHOTO_DIRECTORY", ""),
         (Settings, "BILLING_PUBLIC_KEY", "not a key"),
+        (AppleSettings, "APPLE_PRIVATE_KEY", "not a key"),
         (ModelSettings, "MODEL_BASE_URL", ""),
     ],
 )

@@ -10,6 +10,7 @@ from app.accounts.models import User
 from app.auth.apple_login import revoke_refresh_token
 from app.auth.models import AppleCredential, PasswordCredential, PasswordReset, UserSession
 from app.context import AppContext
+from app.logs import log_and_suppress
 from app.photos.models import Photo
 from app.questions.settlement import fail_pending_questions
 from app.rate_limits.service import delete_counters
@@ -54,4 +55,5 @@ async def finish_interrupted_deletions(context: AppContext) -> None:
     async with context.database.read() as db:
         user_ids = (await db.exec(select(User.id).where(col(User.deleted)))).all()
     for user_id in user_ids:
-        await purge_account(context, user_id)
+        with log_and_suppress("purge_failed"):
+            await purge_account(context, user_id)

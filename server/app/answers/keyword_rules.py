@@ -257,7 +257,8 @@ RULES: dict[Hazard, list[Rule]] = {
         Rule(PIPE, LEAK, unless=(VEHICLE, MINOR)),
         Rule(PLUMBING, BURST, unless=(VEHICLE, MINOR)),
         Rule(BROKEN, "sale|saliendo|soltando|pierde agua, agua sale", unless=(VEHICLE, MINOR)),
-        Rule("agua", GUSH, unless=(VEHICLE, HARMLESS_WATER, MINOR)),
+        Rule("agua", GUSH, unless=(VEHICLE, HARMLESS_WATER, MINOR, "cisterna")),
+        Rule("agua", "suelo, charco, pasillo, chorro", subject="cisterna"),
         Rule(FALLING, "techo, vecin*, pared, de arriba", unless=(VEHICLE, HARMLESS_WATER)),
     ],
 }

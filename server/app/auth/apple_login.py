@@ -2,7 +2,6 @@
 
 import asyncio
 
-import structlog
 from sqlmodel import select
 
 from app.accounts.locking import try_lock_user
@@ -14,29 +13,24 @@ from app.auth.sessions import Login, start_session
 from app.context import AppContext
 from app.database import lock_key
 from app.errors import ApiError, ErrorCode
+from app.logs import log_and_suppress
 from app.rate_limits.service import count_hit
-
-logger = structlog.get_logger()
 
 APPLE_TIMEOUT_SECONDS = 5
 
 
 async def fetch_refresh_token(apple: AppleGateway, authorization_code: str) -> str | None:
     """Return None on failure: the token is needed only to revoke it at account deletion."""
-    try:
+    with log_and_suppress("apple_exchange_failed"):
         async with asyncio.timeout(APPLE_TIMEOUT_SECONDS):
             return await apple.exchange_code(authorization_code)
-    except Exception:
-        logger.exception("apple_exchange_failed")
-        return None
+    return None
 
 
 async def revoke_refresh_token(apple: AppleGateway, refresh_token: str) -> None:
-    try:
+    with log_and_suppress("apple_revocation_failed"):
         async with asyncio.timeout(APPLE_TIMEOUT_SECONDS):
             await apple.revoke_token(refresh_token)
-    except Exception:
-        logger.exception("apple_revocation_failed")
 
 
 async def log_in_with_apple(context: AppContext, request: AppleLoginRequest, address: str) -> Login:

@@ -4,7 +4,6 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-import structlog
 from sqlmodel import col, delete
 
 from app.accounts.locking import try_lock_user
@@ -17,9 +16,8 @@ from app.clock import get_current_time
 from app.context import AppContext
 from app.errors import ApiError, ErrorCode
 from app.hashing import hash_text
+from app.logs import log_and_suppress
 from app.rate_limits.service import count_hit
-
-logger = structlog.get_logger()
 
 CODE_DIGITS = 8
 CODE_LIFETIME_MINUTES = 15
@@ -67,10 +65,8 @@ async def create_reset_mail(context: AppContext, email: str) -> Mail | None:
 
 
 async def send_reset_mail(mailer: Mailer, mail: Mail) -> None:
-    try:
+    with log_and_suppress("mail_failed"):
         await mailer.send(mail)
-    except Exception:
-        logger.exception("mail_failed")
 
 
 async def reset_password(context: AppContext, email: str, code: str, password: str) -> Login:

@@ -5,6 +5,7 @@ from sqlmodel import col, select
 from app.accounts.locking import try_lock_user
 from app.clock import get_current_time
 from app.context import AppContext
+from app.logs import log_and_suppress
 from app.photos.models import Photo
 from app.photos.service import IS_UNATTACHED, delete_photo, is_photo_unattached
 
@@ -18,10 +19,11 @@ async def delete_unattached_photos(context: AppContext) -> None:
     async with context.database.read() as db:
         photos = (await db.exec(statement)).all()
     for photo in photos:
-        async with context.database.begin() as db:
-            user = await try_lock_user(db, photo.user_id)
-            if user and await is_photo_unattached(db, user.id, photo.id):
-                await delete_photo(db, context.photo_storage, photo.id)
+        with log_and_suppress("purge_failed"):
+            async with context.database.begin() as db:
+                user = await try_lock_user(db, photo.user_id)
+                if user and await is_photo_unattached(db, user.id, photo.id):
+                    await delete_photo(db, context.photo_storage, photo.id)
 
 
 async def delete_orphaned_files(context: AppContext) -> None:

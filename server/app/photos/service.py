@@ -43,6 +43,7 @@ async def read_photo(context: AppContext, user_id: UUID, photo_id: UUID) -> byte
     try:
         return await context.photo_storage.read_file(photo_id)
     except FileNotFoundError:
+        await context.photo_storage.check_directory()
         raise ApiError(ErrorCode.PHOTO_NOT_FOUND) from None
 
 

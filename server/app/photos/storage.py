@@ -21,11 +21,16 @@ class PhotoStorage:
     async def read_file(self, photo_id: UUID) -> bytes:
         return await asyncio.to_thread(self._get_path(photo_id).read_bytes)
 
+    async def check_directory(self) -> None:
+        """Raise OSError if the volume is missing, which would otherwise look like no file."""
+        await asyncio.to_thread(self._directory.stat)
+
     async def delete_files(self, photo_ids: Sequence[UUID]) -> None:
         def delete() -> None:
             for photo_id in photo_ids:
                 self._get_path(photo_id).unlink(missing_ok=True)
 
+        await self.check_directory()
         await asyncio.to_thread(delete)
 
     async def list_files(self, modified_before: datetime) -> list[UUID]:

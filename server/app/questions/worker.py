@@ -14,7 +14,7 @@ from app.answers.safety import apply_safety_rules, select_hazard
 from app.answers.validation import Outcome, parse_reply
 from app.clock import get_current_time
 from app.database import Database
-from app.logs import get_elapsed_ms
+from app.logs import get_elapsed_ms, log_and_suppress
 from app.photos.storage import PhotoStorage
 from app.questions.models import Question, QuestionStatus
 from app.questions.settlement import answer_question, fail_question
@@ -74,11 +74,9 @@ class AnswerWorker:
         start = time.perf_counter()
         outcome = await self._call_model(question)
         bind_contextvars(duration_ms=get_elapsed_ms(start))
-        try:
+        # After a failure, the question stays pending until the cleanup job fails it.
+        with log_and_suppress("settlement_failed"):
             await settle_attempt(self._database, question, outcome)
-        except Exception:
-            # The question stays pending until the cleanup job fails it.
-            logger.exception("settlement_failed")
 
     async def _call_model(self, question: Question) -> Outcome:
         try:

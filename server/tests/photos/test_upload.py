@@ -38,6 +38,18 @@ def create_jpeg_declaring(side):
     return data[:size_offset] + struct.pack(">HH", side, side) + data[size_offset + 4 :]
 
 
+def create_jpeg_with_repeated_scan(count):
+    data = create_image(progressive=True)
+    last_scan = data[data.rindex(b"\xff\xda") : -2]
+    return data[:-2] + last_scan * count + data[-2:]
+
+
+def create_exif_with_text_resolution():
+    orientation = struct.pack(">HHIHH", ExifTags.Base.Orientation, 3, 1, 6, 0)
+    resolution = struct.pack(">HHI4s", ExifTags.Base.XResolution, 2, 4, b"abc")
+    return b"Exif\0\0MM\0*" + struct.pack(">IH", 8, 2) + orientation + resolution + bytes(4)
+
+
 async def store_and_download(user, data):
     photo_id = (await user.send_photo(data)).raise_for_status().json()["id"]
     return (await user.send("GET", f"/photos/{photo_id}")).content
@@ -52,6 +64,7 @@ VALID_JPEGS = {
     "multi-picture": create_image(
         image_format="MPO", save_all=True, append_images=[Image.new("RGB", (8, 8))]
     ),
+    "mistyped EXIF tag": create_image(exif=create_exif_with_text_resolution()),
     "corrupt EXIF": create_image(exif=b"Exif\x00\x00MM\x00*\xff\xff\xff\xff"),
 }
 
@@ -61,6 +74,7 @@ INVALID_FILES = {
     "PNG": (create_image(image_format="PNG"), 422, "invalid_photo"),
     "too wide": (create_image((1601, 10)), 422, "invalid_photo"),
     "huge declared size": (create_jpeg_declaring(65_000), 422, "invalid_photo"),
+    "too many scans": (create_jpeg_with_repeated_scan(200), 422, "invalid_photo"),
     "one byte over": (bytes(2 * 1024 * 1024 + 1), 413, "payload_too_large"),
     "oversized body": (bytes(5_000_000), 413, "payload_too_large"),
 }

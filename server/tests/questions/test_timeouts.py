@@ -2,6 +2,7 @@ from unittest.mock import Mock
 
 import pytest
 
+from app.accounts.locking import lock_user
 from app.answers.enums import Topic
 from app.answers.validation import parse_reply
 from app.questions import worker
@@ -47,6 +48,20 @@ async def test_cleanup_keeps_a_question_before_its_deadline(server, user, clock)
     await fail_overdue_questions(server.context)
 
     assert (await user.get_question(question_id))["status"] == "pending"
+
+
+async def test_locked_user_does_not_block_the_cleanup_of_others(
+    database, user, other_user, run_cleanup_after_deadline
+):
+    users = sorted([user, other_user], key=lambda item: item.id)
+    await users[0].ask()
+    await users[1].ask()
+
+    async with database.begin() as db:
+        await lock_user(db, users[0].id)
+        await run_cleanup_after_deadline()
+
+    assert await users[1].get_balance() == 5
 
 
 async def test_concurrent_cleanups_release_once(user, run_cleanup_after_deadline):
