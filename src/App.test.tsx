@@ -50,6 +50,25 @@ test('on iOS the picker opens only after its sheet is dismissed', async () => {
   expect(photoPicker.pickPhoto).toHaveBeenCalledWith('camera');
 });
 
+test('sending waits while a photo is being prepared', async () => {
+  const services = createServices();
+  jest
+    .mocked(services.photoPicker.pickPhoto)
+    .mockReturnValue(new Promise(() => undefined));
+  await renderApp(services);
+  await pressButton(/^Plantas/);
+  fireEvent.changeText(screen.getByLabelText('Tu pregunta'), 'Hojas amarillas');
+  await pressButton('Añadir foto');
+  const { onDismiss } = screen.UNSAFE_getByType(Modal).props;
+  await pressButton('Hacer una foto');
+
+  await act(async () => onDismiss());
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /^Preguntar/ })).toBeDisabled(),
+  );
+});
+
 test("the keyboard hides Ask's introduction", async () => {
   await renderApp();
   await pressButton(/^Plantas/);

@@ -15,5 +15,5 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export function openTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  fireEvent.press(screen.getByRole('button', { name }));
 }

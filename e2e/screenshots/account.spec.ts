@@ -30,14 +30,14 @@ test('store outcomes', async ({ app, user, request }) => {
   );
   await app.setControl('storeOutcome', 'success');
   await app.press('Reintentar');
-  await app.stopServer(/verify/);
+  await app.network.stopServer(/verify/);
   await app.press(SUBSCRIBE);
   await capture(app, 'credits-unverified', app.getText('activarla'));
-  await app.stopIntercepting();
+  await app.network.stopIntercepting();
   await (await ApiUser.signUp(request)).subscribe(user.session.userId);
   await app.press('Restaurar compra');
   await capture(app, 'credits-in-use', app.getText('otra cuenta'));
-  await app.holdRequests(/dev\/store/);
+  await app.network.holdRequests(/dev\/store/);
   await app.press(SUBSCRIBE);
   await capture(app, 'credits-purchasing', app.getText('Completando'));
 });
@@ -77,14 +77,14 @@ test('Apple profile and its sheets', async ({ app }) => {
     'profile-delete-step-2',
     app.getButton('Borrar definitivamente'),
   );
-  await app.stopServer();
+  await app.network.stopServer();
   await app.press('Borrar definitivamente');
   await capture(
     app,
     'profile-delete-failed',
     app.getText('No se ha podido borrar'),
   );
-  await app.stopIntercepting();
+  await app.network.stopIntercepting();
   await app.press('Borrar definitivamente');
   await capture(app, 'welcome-account-deleted', app.getText('Hemos borrado'));
 });

@@ -32,10 +32,10 @@ test('text states', async ({ app }) => {
   await app.questionField.fill(`${LONG_TEXT} y algo más`);
   await capture(app, 'ask-too-long', app.sendButton);
   await app.questionField.fill(LONG_TEXT);
-  await app.rejectRequests(/^POST/, 429, 'rate_limited');
+  await app.network.rejectRequests(/^POST/, 429, 'rate_limited');
   await app.sendButton.click();
   await capture(app, 'ask-rate-limited', app.getText('Demasiados'));
-  await app.stopServer();
+  await app.network.stopServer();
   await app.sendButton.click();
   await capture(app, 'ask-server-down', app.getText('Tu texto sigue aquí'));
   await app.setOffline(true);
@@ -45,10 +45,10 @@ test('text states', async ({ app }) => {
 test('photo states', async ({ app }) => {
   await app.writeQuestion('plants');
   await app.addPhoto();
-  await app.stopServer(/photos/);
+  await app.network.stopServer(/photos/);
   await app.sendButton.click();
   await capture(app, 'ask-upload-failed', app.getText('subir la foto'));
-  await app.holdRequests(/photos/);
+  await app.network.holdRequests(/photos/);
   await app.sendButton.click();
   await capture(app, 'ask-uploading', app.getText('Subiendo'));
 });

@@ -32,13 +32,13 @@ test('email form', async ({ app, user }) => {
   await app.press('Crear cuenta');
   await capture(app, 'email-taken', app.getText('Ya hay una cuenta'));
   await app.getField('Correo electrónico').fill(createEmail());
-  await app.stopServer();
+  await app.network.stopServer();
   await app.press('Crear cuenta');
   await capture(app, 'email-offline', app.getText('Sin conexión'));
-  await app.rejectRequests(/auth/, 429, 'rate_limited');
+  await app.network.rejectRequests(/auth/, 429, 'rate_limited');
   await app.press('Crear cuenta');
   await capture(app, 'email-rate-limited', app.getText('Demasiados intentos'));
-  await app.holdRequests(/auth/);
+  await app.network.holdRequests(/auth/);
   await app.press('Crear cuenta');
   await capture(app, 'email-submitting', app.page.getByRole('progressbar'));
 });

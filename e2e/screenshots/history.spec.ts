@@ -8,7 +8,7 @@ test('without content', async ({ app, user }) => {
     await app.openTab('Historial');
   };
   await app.storeSession(user);
-  await app.holdRequests(/./);
+  await app.network.holdRequests(/./);
   await app.restart();
   await capture(app, 'home-loading', app.getButton('Saldo'));
   await app.openTab('Historial');
@@ -17,21 +17,21 @@ test('without content', async ({ app, user }) => {
   await capture(app, 'profile-loading', app.page.getByRole('progressbar'));
   await app.press('Créditos');
   await capture(app, 'credits-loading', app.getHeading('Créditos'));
-  await app.rejectRequests(/./, 503, 'service_unavailable');
+  await app.network.rejectRequests(/./, 503, 'service_unavailable');
   await openHistory();
   await capture(app, 'history-error', app.getHeading('No se ha podido cargar'));
   await app.openTab('Inicio');
   await capture(app, 'home-error', app.getButton('Reintentar'));
   await app.openCredits();
   await capture(app, 'credits-error', app.getHeading('No se ha podido cargar'));
-  await app.stopServer();
+  await app.network.stopServer();
   await openHistory();
   await capture(
     app,
     'history-offline-no-cache',
     app.getHeading('Sin conexión'),
   );
-  await app.stopIntercepting();
+  await app.network.stopIntercepting();
   await openHistory();
   await capture(app, 'history-empty', app.getButton('Ir a Inicio'));
 });
@@ -69,7 +69,7 @@ test('with content', async ({ app, user }) => {
 
 test('next page', async ({ app, user }) => {
   await serveQuestions(app, SAMPLE_HISTORY, 'next');
-  await app.holdRequests(/cursor/);
+  await app.network.holdRequests(/cursor/);
   await app.startAs(user);
   await app.openTab('Historial');
   await app.historyRows.first().waitFor();

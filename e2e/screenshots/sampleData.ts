@@ -95,10 +95,10 @@ export async function serveQuestions(
   items: Question[],
   nextCursor: string | null = null,
 ) {
-  await app.intercept(/^GET \/questions\?limit=\d+$/, route =>
+  await app.network.intercept(/^GET \/questions\?limit=\d+$/, route =>
     route.fulfill({ json: { items, nextCursor } }),
   );
-  await app.intercept(/^GET \/questions\//, route =>
+  await app.network.intercept(/^GET \/questions\//, route =>
     route.fulfill({
       json: items.find(({ id }) => route.request().url().endsWith(id)),
     }),

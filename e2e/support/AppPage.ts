@@ -1,12 +1,17 @@
-import { expect, type Locator, type Page, type Route } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Topic } from '../../src/api/types';
 import { TOPICS } from '../../src/content/topics';
 import { ApiUser, PASSWORD } from './ApiUser';
+import { NetworkFaults } from './NetworkFaults';
 
 /** Drives the app in the preview, as a user would. */
 export class AppPage {
-  constructor(readonly page: Page) {}
+  readonly network: NetworkFaults;
+
+  constructor(readonly page: Page) {
+    this.network = new NetworkFaults(page);
+  }
 
   // Inactive screens stay in the document, so every locator requires visibility.
 
@@ -88,7 +93,7 @@ export class AppPage {
   }
 
   async restartOffline() {
-    await this.stopServer();
+    await this.network.stopServer();
     await this.page.goto('/?offline');
   }
 
@@ -217,46 +222,5 @@ export class AppPage {
 
   readDeviceStorage() {
     return this.page.evaluate(() => JSON.stringify(localStorage));
-  }
-
-  /** Routes the app's requests whose "METHOD /path" matches `pattern` to `handler`. */
-  async intercept(pattern: RegExp, handler: (route: Route) => unknown) {
-    await this.page.route('/api/**', async route => {
-      const request = route.request();
-      const path = request.url().split('/api')[1];
-      await (pattern.test(`${request.method()} ${path}`)
-        ? handler(route)
-        : route.fallback());
-    });
-  }
-
-  async stopIntercepting() {
-    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
-  }
-
-  async stopServer(pattern = /./) {
-    await this.intercept(pattern, route => route.abort());
-  }
-
-  /** The server handles the request, but the app never gets the response. */
-  async dropResponses(pattern: RegExp) {
-    await this.intercept(pattern, async route => {
-      await route.fetch();
-      await route.abort();
-    });
-  }
-
-  async holdRequests(pattern: RegExp) {
-    await this.intercept(pattern, () => undefined);
-  }
-
-  async rejectRequests(pattern: RegExp, status: number, code: string) {
-    await this.intercept(pattern, route =>
-      route.fulfill({
-        status,
-        json: { code, message: code },
-        headers: { 'Retry-After': '240' },
-      }),
-    );
   }
 }

@@ -35,7 +35,7 @@ export const test = base.extend<Fixtures>({
 
     await provide(app);
 
-    await app.stopIntercepting();
+    await app.network.stopIntercepting();
     const isAllowed = (text: string) =>
       [...FOREIGN_MESSAGES, expectedConsoleMessages].some(pattern =>
         pattern?.test(text),

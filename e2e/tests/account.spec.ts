@@ -67,7 +67,7 @@ test.describe('signed out', () => {
   });
 
   test('an unreachable server shows "Sin conexión"', async ({ app }) => {
-    await app.stopServer();
+    await app.network.stopServer();
 
     await app.submitEmailForm('Iniciar sesión', createEmail());
 
@@ -172,17 +172,26 @@ test.describe('signed in, with a question and a draft', () => {
       .not.toMatch(/user\/|dev\/session/);
   });
 
-  test('account deletion whose response was lost clears the device on the next attempt', async ({
+  test('account deletion whose response was lost still clears the device', async ({
     app,
   }) => {
-    await app.dropResponses(/^DELETE \/account/);
-    await app.deleteAccount();
-    await expect(app.getText('No se ha podido borrar la cuenta')).toBeVisible();
+    await app.network.dropResponses(/^DELETE \/account/);
 
-    await app.press('Borrar definitivamente');
+    await app.deleteAccount();
 
     await expect(app.getText('Hemos borrado tu cuenta')).toBeVisible();
     await expect.poll(() => app.readDeviceStorage()).not.toContain('user/');
+  });
+
+  test('a failed account deletion is shown and keeps the session', async ({
+    app,
+  }) => {
+    await app.network.stopServer(/^DELETE/);
+
+    await app.deleteAccount();
+
+    await expect(app.getText('No se ha podido borrar la cuenta')).toBeVisible();
+    expect(await app.readDeviceStorage()).toContain('dev/session');
   });
 
   test('a double tap on the first deletion step deletes nothing', async ({

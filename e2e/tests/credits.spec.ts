@@ -42,10 +42,10 @@ test.describe('on Credits', () => {
   test('Restore completes a purchase whose verification was lost', async ({
     app,
   }) => {
-    await app.stopServer(/subscription\/verify/);
+    await app.network.stopServer(/subscription\/verify/);
     await app.press(SUBSCRIBE);
     await expect(app.getText('aún no hemos podido activarla')).toBeVisible();
-    await app.stopIntercepting();
+    await app.network.stopIntercepting();
 
     await app.press('Restaurar compra');
 

@@ -75,7 +75,7 @@ test.describe('with two questions', () => {
   });
 
   test('a failed deletion is shown', async ({ app }) => {
-    await app.stopServer(/^DELETE/);
+    await app.network.stopServer(/^DELETE/);
     await app.requestRowDeletion();
 
     await app.press('Borrar pregunta');
@@ -100,7 +100,7 @@ test.describe('with two questions', () => {
   test('with the server down, the cache stays and says "Sin conexión"', async ({
     app,
   }) => {
-    await app.stopServer();
+    await app.network.stopServer();
     await app.restart();
 
     await app.openTab('Historial');
@@ -116,7 +116,7 @@ test.describe('with two questions', () => {
   }) => {
     const secondUser = await ApiUser.signUp(request);
     const deliveries: (() => Promise<void>)[] = [];
-    await app.intercept(/topic=plants/, async route => {
+    await app.network.intercept(/topic=plants/, async route => {
       const response = await route.fetch();
       deliveries.push(() => route.fulfill({ response }));
     });

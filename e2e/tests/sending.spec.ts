@@ -6,10 +6,10 @@ const CREATE_QUESTION = /^POST \/questions$/;
 const UPLOAD_PHOTO = /^POST \/photos$/;
 
 async function sendAndLoseResponse(app: AppPage) {
-  await app.dropResponses(CREATE_QUESTION);
+  await app.network.dropResponses(CREATE_QUESTION);
   await app.sendButton.click();
   await expect(app.getText('Sin conexión. Tu texto sigue aquí')).toBeVisible();
-  await app.stopIntercepting();
+  await app.network.stopIntercepting();
 }
 
 async function restartWithoutPendingQuestion(app: AppPage) {
@@ -143,11 +143,11 @@ test('with the server down, the text is kept and nothing is sent later', async (
   app,
   user,
 }) => {
-  await app.stopServer();
+  await app.network.stopServer();
   await app.ask('car');
   await expect(app.getText('Sin conexión. Tu texto sigue aquí')).toBeVisible();
 
-  await app.stopIntercepting();
+  await app.network.stopIntercepting();
   await app.setOffline(true);
   const reconnection = app.page.waitForResponse('/api/account');
   await app.setOffline(false);
@@ -158,7 +158,7 @@ test('with the server down, the text is kept and nothing is sent later', async (
 });
 
 test('a rate-limited send says how long to wait', async ({ app }) => {
-  await app.rejectRequests(CREATE_QUESTION, 429, 'rate_limited');
+  await app.network.rejectRequests(CREATE_QUESTION, 429, 'rate_limited');
 
   await app.ask('car');
 
@@ -171,7 +171,7 @@ test('a failed upload sends no question and keeps the text', async ({
 }) => {
   await app.writeQuestion('plants');
   await app.addPhoto();
-  await app.stopServer(UPLOAD_PHOTO);
+  await app.network.stopServer(UPLOAD_PHOTO);
 
   await app.sendButton.click();
 

@@ -14,5 +14,6 @@ export const queryKeys = {
 };
 
 export const mutationKeys = {
+  pickPhoto: ['pickPhoto'],
   sendDraft: (draftId: string) => ['sendDraft', draftId],
 };

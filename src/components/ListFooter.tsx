@@ -30,7 +30,9 @@ export function ListFooter({ query }: { query: PagedQuery }) {
   return (
     <View style={styles.footer}>
       {query.isFetchingNextPage ? (
-        <ActivityIndicator aria-label="Cargando más" color={colors.primary} />
+        <View accessible aria-label="Cargando más">
+          <ActivityIndicator color={colors.primary} />
+        </View>
       ) : (
         <Notice
           message="No se ha podido cargar más."

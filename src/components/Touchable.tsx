@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -6,6 +7,9 @@ import {
 } from 'react-native';
 
 import { commonStyles } from '../theme/layout';
+
+// VoiceOver has no trait for the role `tab`, so it would not announce a control.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Touchable } from '../components/Touchable';
+import { TAB_ROLE, Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
 import { radius, SCREEN_PADDING, shadows, spacing } from '../theme/layout';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
@@ -58,7 +58,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isSelected}
               style={[

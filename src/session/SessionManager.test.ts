@@ -43,6 +43,22 @@ test('a server outage does not end the session', async () => {
   expect(manager.getValue().status).toBe('signedIn');
 });
 
+test('an expiry after a failed deletion is not reported as a deletion', async () => {
+  mockServer({
+    'DELETE /account': () => createErrorResponse(503, 'service_unavailable'),
+    'GET /questions': rejectSession,
+  });
+  const { manager, user } = await restoreSession();
+  await manager.deleteAccount(user).catch(() => undefined);
+
+  await user.api.listQuestions().catch(() => undefined);
+
+  expect(manager.getValue()).toEqual({
+    status: 'anonymous',
+    endReason: 'expired',
+  });
+});
+
 test('deletion with an expired session is not reported as done', async () => {
   mockServer({
     'GET /account': rejectSession,

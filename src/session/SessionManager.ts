@@ -50,7 +50,14 @@ export class SessionManager extends Store<SessionState> {
     // A request in flight may get its 401 before the deletion's response arrives,
     // and that response may be lost. Either way, no draft may stay behind.
     this.wasDeletionRequested = true;
-    await user.api.deleteAccount();
+    try {
+      await user.api.deleteAccount();
+    } catch (error) {
+      // Ends the session if the deletion did happen.
+      await user.api.getAccount();
+      this.wasDeletionRequested = false;
+      throw error;
+    }
     await this.close(user, 'deleted');
   }
 

@@ -84,10 +84,13 @@ test('a photo that the server removed is uploaded again once', async () => {
   ]);
 });
 
-test('a refusal for lack of credits confirms that nothing was paid', async () => {
+test.each([
+  [402, 'insufficient_credits'],
+  [429, 'rate_limited'],
+])('%i %s confirms that nothing was paid', async (status, code) => {
   await send(
     DRAFT,
-    jest.fn(() => createErrorResponse(402, 'insufficient_credits')),
+    jest.fn(() => createErrorResponse(status, code)),
   );
 
   expect((await readStoredDraft())?.isUnconfirmed).toBe(false);

@@ -59,7 +59,11 @@ async function postDraft(
       idempotencyKey: draft.idempotencyKey,
     });
   } catch (error) {
-    if (hasErrorCode(error, 'insufficient_credits')) {
+    // The server looks up the key first, so these refusals prove that no send was accepted.
+    if (
+      hasErrorCode(error, 'insufficient_credits') ||
+      hasErrorCode(error, 'rate_limited')
+    ) {
       await user.drafts.save(draftId, {
         ...draft,
         photo,

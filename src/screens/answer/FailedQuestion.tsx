@@ -37,6 +37,7 @@ export function FailedQuestion({ question, hasBanner }: FailedQuestionProps) {
   const leadsWithEdit = question.errorCode === 'unanswerable';
 
   // The server may be answering, and charging for, a retry whose response was lost.
+  // Only another retry is then safe: an edit would be a second question.
   const isRetryUnconfirmed = hasErrorCode(error, 'unreachable');
 
   const retryButton = (
@@ -53,6 +54,7 @@ export function FailedQuestion({ question, hasBanner }: FailedQuestionProps) {
   const editButton = (
     <Button
       label="Editar la pregunta"
+      isDisabled={isPending || isRetryUnconfirmed}
       variant={leadsWithEdit ? 'primary' : 'text'}
       Icon={leadsWithEdit ? Pencil : undefined}
       onPress={() =>

@@ -17,7 +17,9 @@ export function PendingQuestion({
   return (
     <>
       <Card style={commonStyles.row}>
-        <ActivityIndicator aria-hidden color={colors.topic[topic].foreground} />
+        <View aria-hidden>
+          <ActivityIndicator color={colors.topic[topic].foreground} />
+        </View>
         <View style={commonStyles.fill}>
           <Typography role="heading" variant="heading">
             Preparando respuesta

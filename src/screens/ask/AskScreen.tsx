@@ -1,7 +1,9 @@
+import { useIsMutating } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { mutationKeys } from '../../api/queryKeys';
 import { ChargeButton } from '../../components/ChargeButton';
 import { CreditChip } from '../../components/CreditChip';
 import { BackHeader } from '../../components/Header';
@@ -37,7 +39,11 @@ export function AskScreen({ navigation, route }: ScreenProps<'Ask'>) {
     (editedQuestionId && questions.find(editedQuestionId)?.text) ?? '',
   );
   const { send, isSending, error, reset } = useSendDraftMutation(draftId);
-  const textError = validateQuestionText(draft.text);
+  const isPreparingPhoto =
+    useIsMutating({ mutationKey: mutationKeys.pickPhoto }) > 0;
+  const disabledReason = isPreparingPhoto
+    ? 'Espera a que la foto esté lista.'
+    : validateQuestionText(draft.text);
   const progressLabel =
     draft.photo?.id === null ? 'Subiendo la foto…' : 'Enviando…';
 
@@ -66,14 +72,14 @@ export function AskScreen({ navigation, route }: ScreenProps<'Ask'>) {
         cost={getQuestionCost(draft.photo !== null)}
         isPhotoRemovable={draft.photo !== null}
         mayBePaid={draft.isUnconfirmed}
-        isDisabled={textError !== undefined}
+        isDisabled={disabledReason !== undefined}
         progressLabel={isSending ? progressLabel : undefined}
         errorMessage={error ? describeSendError(error) : undefined}
         onPress={() => send({ draftId, draft, topic }, openAnswer)}
       />
-      {(textError !== undefined || !isKeyboardVisible) && (
+      {(disabledReason !== undefined || !isKeyboardVisible) && (
         <Typography variant="caption" isMuted align="center">
-          {textError ?? 'Si falla, no se gasta ningún crédito.'}
+          {disabledReason ?? 'Si falla, no se gasta ningún crédito.'}
         </Typography>
       )}
     </View>

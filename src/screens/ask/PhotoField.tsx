@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
+import { mutationKeys } from '../../api/queryKeys';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -56,6 +57,7 @@ export function PhotoField({ photo, isEditable, onChange }: PhotoFieldProps) {
     data: result,
     isPending,
   } = useMutation({
+    mutationKey: mutationKeys.pickPhoto,
     mutationFn: (source: PhotoSource) => photoPicker.pickPhoto(source),
   });
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '../../components/Touchable';
+import { TAB_ROLE, Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { radius, spacing } from '../../theme/layout';
 import { useColors, useIsDarkMode } from '../../theme/useColors';
@@ -28,7 +28,7 @@ export function ModeSwitch({ isNewAccount, onChange }: ModeSwitchProps) {
       {[false, true].map(option => (
         <Touchable
           key={getModeLabel(option)}
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={option === isNewAccount}
           hitSlop={spacing.xs}
           onPress={() => onChange(option)}

@@ -25,7 +25,7 @@ interface HistoryRowProps {
   onDelete?: (question: Question) => void;
 }
 
-const OPEN_ACTION = { name: 'activate' };
+const OPEN_ACTION = { name: 'activate', label: 'Abrir' };
 const DELETE_ACTION = { name: 'delete', label: 'Borrar' };
 
 function getStatusBadge(
